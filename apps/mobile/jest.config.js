@@ -1,0 +1,20 @@
+const untranspiled =
+  '(jest-)?react-native|@react-native|expo|@expo|lucide-react-native|standard-navigation|arktype|arkregex|@ark|nanoid|unbash|i18next|react-i18next';
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.tsx'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  transform: {
+    '\\.m?[jt]sx?$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!(${untranspiled}))`],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/setup.js'],
+});
+
+module.exports = { testTimeout: 60_000, projects: [project('ios'), project('android')] };

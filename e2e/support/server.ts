@@ -1,0 +1,61 @@
+import { type ChildProcess, execFile, spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { expect } from '@playwright/test';
+
+/** The build under test. */
+export const dist = process.env.CERTPREP_DIST ?? 'dist';
+const command = join(dist, 'certprep.js');
+const env = { ...process.env, DATABASE_URL: undefined, SMTP_URL: undefined, FORCE_COLOR: undefined };
+
+/** The built `certprep serve`, on its own port and data folder. */
+export class Server {
+  readonly dataDir = mkdtempSync(join(tmpdir(), 'certprep-e2e-'));
+  url = '';
+  output = '';
+  private process?: ChildProcess;
+
+  /** A restart keeps the port, since the browser's storage belongs to the address. */
+  async start(...options: string[]): Promise<void> {
+    const port = this.url ? new URL(this.url).port : '0';
+    this.output = '';
+    this.process = spawn(process.execPath, [command, 'serve', '--port', port, '--data', this.dataDir, ...options], {
+      env,
+    });
+    for (const stream of [this.process.stdout, this.process.stderr])
+      stream?.on('data', (chunk) => (this.output += chunk));
+    this.url = await this.printed(/(http:\/\/127\.0\.0\.1:\d+)/);
+  }
+
+  async stop(): Promise<void> {
+    if (this.process?.kill()) await once(this.process, 'exit');
+  }
+
+  async remove(): Promise<void> {
+    await this.stop();
+    rmSync(this.dataDir, { recursive: true, force: true });
+  }
+
+  /** Waits for a line of output, and gives its first group. */
+  async printed(pattern: RegExp): Promise<string> {
+    await expect.poll(() => this.output, { intervals: [50] }).toMatch(pattern);
+    return pattern.exec(this.output)![1]!;
+  }
+
+  /** Each printed code is given once, so that a second sign-in waits for its own. */
+  async signInCode(email: string): Promise<string> {
+    const line = `Sign-in code for ${email}: `;
+    const code = await this.printed(new RegExp(`${RegExp.escape(line)}(\\d{6})`));
+    this.output = this.output.replace(line + code, '');
+    return code;
+  }
+
+  /** Runs a `certprep` command on this server's data. */
+  async certprep(...args: string[]): Promise<string> {
+    const { stdout } = await promisify(execFile)(process.execPath, [command, ...args, '--data', this.dataDir], { env });
+    return stdout.trim();
+  }
+}
