@@ -1,14 +1,21 @@
 import { type Type, type } from 'arktype';
 import { type Catalog, type Pack, PACK_FORMAT_VERSION, catalogEntryShape, glossaryEntryShape } from './pack/pack.ts';
+import { packFaults } from './pack/pack-faults.ts';
 import { simTaskShape } from './pack/sim-task.ts';
 import { trackShape } from './pack/track.ts';
 import { type Question, payloadShapes, questionBaseShape } from './questions/question.ts';
+import { questionFaults } from './questions/scoring.ts';
 import { listOf } from './shape.ts';
 import { attemptShape, cardShape, markShape, mockSessionShape, reportShape, settingsShape } from './sync/records.ts';
 
-export const questionSchema = Object.entries(payloadShapes)
+const questionUnion = Object.entries(payloadShapes)
   .map(([kind, payload]) => type.raw({ ...questionBaseShape, kind: ['===', kind], payload }))
   .reduce((union, branch) => union.or(branch)) as Type<Question>;
+
+export const questionSchema: Type<Question> = questionUnion.narrow((question, context) => {
+  const faults = questionFaults(question);
+  return faults.length === 0 || context.reject({ message: `${question.id}: ${faults.join('; ')}` });
+});
 
 export const packSchema: Type<Pack> = type({
   formatVersion: `1 <= number.integer <= ${PACK_FORMAT_VERSION}`,
@@ -16,6 +23,9 @@ export const packSchema: Type<Pack> = type({
   questions: questionSchema.array(),
   simTasks: listOf(simTaskShape),
   glossary: listOf(glossaryEntryShape),
+}).narrow((pack, context) => {
+  const faults = packFaults(pack);
+  return faults.length === 0 || context.reject({ message: faults.slice(0, 5).join('; ') });
 });
 
 export const catalogSchema: Type<Catalog> = type({

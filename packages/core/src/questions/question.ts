@@ -1,12 +1,10 @@
 import { type Infer, idShape } from '../shape.ts';
 import { textShape } from '../text.ts';
-import {
-  choicePayloadShape,
-  fillinPayloadShape,
-  hotspotPayloadShape,
-  orderPayloadShape,
-  placementPayloadShape,
-} from './payloads.ts';
+import { fillinPayloadShape } from './kinds/fillin.ts';
+import { hotspotPayloadShape } from './kinds/hotspot.ts';
+import { choicePayloadShape } from './kinds/multi.ts';
+import { orderPayloadShape } from './kinds/order.ts';
+import { placementPayloadShape } from './kinds/placement.ts';
 
 export const payloadShapes = {
   single: choicePayloadShape,
@@ -41,3 +39,6 @@ export type QuestionOf<Kind extends QuestionKind> = Infer<typeof questionBaseSha
   payload: Infer<(typeof payloadShapes)[Kind]>;
 };
 export type Question = { [Kind in QuestionKind]: QuestionOf<Kind> }[QuestionKind];
+
+/** A performance-based question: any kind but the two multiple-choice ones. */
+export const isPbq = ({ kind }: { kind: string }): boolean => kind !== 'single' && kind !== 'multi';
