@@ -13,10 +13,11 @@ export const compareText = (a: string, b: string): number => Number(a > b) - Num
 /** A stable sort, lowest rank first. Each later number of a rank breaks ties of the one before. */
 export function rankedBy<Item>(items: readonly Item[], rankOf: (item: Item) => readonly number[]): Item[] {
   return items
-    .map((item, place) => ({ item, rank: [...rankOf(item), place] }))
+    .map((item, place) => ({ item, place, rank: rankOf(item) }))
     .sort((a, b) => {
-      const differing = a.rank.findIndex((value, index) => value !== b.rank[index]);
-      return (a.rank[differing] ?? 0) - (b.rank[differing] ?? 0);
+      let index = 0;
+      while (index < a.rank.length && a.rank[index] === b.rank[index]) index += 1;
+      return (a.rank[index] ?? a.place) - (b.rank[index] ?? b.place);
     })
     .map(({ item }) => item);
 }

@@ -22,8 +22,12 @@ export const randomInteger = (random: Random, low: number, high: number): number
   low + Math.floor(random() * (high - low + 1));
 
 export function shuffled<Item>(items: readonly Item[], random: Random): Item[] {
-  const left = [...items];
-  return items.flatMap(() => left.splice(randomInteger(random, 0, left.length - 1), 1));
+  const mixed = [...items];
+  for (let place = mixed.length - 1; place > 0; place--) {
+    const other = randomInteger(random, 0, place);
+    [mixed[place], mixed[other]] = [mixed[other] as Item, mixed[place] as Item];
+  }
+  return mixed;
 }
 
 /** The order of a question's options, items or steps in one run. It survives a restart and a change of language. */

@@ -47,7 +47,10 @@ export const latestAttempts = (attempts: readonly RecentAttempt[]): RecentAttemp
 
 export function addToRecent(recent: readonly RecentAttempt[] | undefined, attempt: RecentAttempt): RecentAttempt[] {
   const { id, answeredAt, correct } = attempt;
-  return latestAttempts([...(recent ?? []).filter((held) => held.id !== id), { id, answeredAt, correct }]);
+  const all = [...(recent ?? []).filter((held) => held.id !== id), { id, answeredAt, correct }];
+  const previous = all[all.length - 2];
+  // Nearly every attempt is the newest, and needs no sorting.
+  return previous && byTime(previous, attempt) > 0 ? latestAttempts(all) : all.slice(-RECENT_ATTEMPTS);
 }
 
 /** The learner has answered the question, or has been shown its answer. */
