@@ -17,7 +17,7 @@ export interface ForecastModel {
   shrinkage: number;
   /** How strongly a trend is doubted. At Infinity the forecast is a plain average, which lags behind a learner. */
   trendDoubt: number;
-  /** Standard deviation, in log-odds, for what practice cannot show: another author's questions, and the day. */
+  /** Standard deviation, as an angle (see `toAngle`), for what practice cannot show: another author's questions, and the day. */
   examGap: number;
 }
 
@@ -26,8 +26,8 @@ export const FORECAST_MODEL: ForecastModel = {
   halfLifeAnswers: 150,
   halfLifeDays: 60,
   shrinkage: 20,
-  trendDoubt: 40,
-  examGap: 0.3,
+  trendDoubt: 30,
+  examGap: 0.06,
 };
 
 export interface DomainEstimate {
@@ -52,7 +52,7 @@ export interface Estimate {
 type Target = Pick<Exam, 'domains'> & { mockConfig: Pick<Exam['mockConfig'], 'questionCount' | 'passPercent'> };
 
 const Z_80_PERCENT = 1.2816;
-const LEAST_CHANCE = 0.01;
+const NEVER_CERTAIN = 0.01;
 
 /** A beta posterior for each domain, shrunk toward the learner's own mean and moved along their trend. `answers` are oldest first. */
 export function estimateScore(answers: readonly FreshAnswer[], exam: Target, model = FORECAST_MODEL): Estimate {
@@ -71,25 +71,25 @@ export function estimateScore(answers: readonly FreshAnswer[], exam: Target, mod
   // What the domains borrow from the overall mean is one error that they all share, so it does not average out.
   const borrowed = sum(domains.map(({ share, priorShare }) => share * priorShare));
   const { questionCount, passPercent } = exam.mockConfig;
-  const trend = trendOf(weighted, overall.mean, model.trendDoubt);
-  const variance =
-    sum(domains.map((domain) => domain.share ** 2 * domain.variance)) +
-    borrowed ** 2 * overall.variance +
-    trend.variance;
-  // In log-odds the range stays within 0 and 1, and narrows near the top as real scores do.
-  const slope = average * (1 - average);
-  const atPresent = (share: number) => fromLogOdds(logOdds(share) + trend.gain / slope);
+  const trend = trendOf(weighted, model.trendDoubt);
+  const gain = trend.gain / (2 * Math.sqrt(overall.mean * (1 - overall.mean)));
+  const atPresent = (share: number) => clamp(fromAngle(toAngle(share) + gain), NEVER_CERTAIN, 1 - NEVER_CERTAIN);
   const score = atPresent(average);
-  const luck = 1 / (score * (1 - score) * questionCount);
-  const spread = Math.sqrt(variance / slope ** 2 + luck + model.examGap ** 2);
-  const passMark = (Math.ceil((passPercent * questionCount) / 100) - 0.5) / questionCount;
-  const chance = normalCdf((logOdds(score) - logOdds(clamp(passMark, 0.001, 0.999))) / spread);
+  // Each source of error, as one over the number of answers behind it. The last is the exam's own draw.
+  const noise =
+    sum(domains.map((domain) => domain.share ** 2 * domain.noise)) +
+    borrowed ** 2 * overall.noise +
+    trend.noise +
+    1 / questionCount;
+  const spread = Math.sqrt(noise / 4 + model.examGap ** 2);
+  const passMark = Math.max(0, Math.ceil((passPercent * questionCount) / 100) - 0.5) / questionCount;
+  const chance = normalCdf((toAngle(score) - toAngle(passMark)) / spread);
 
   return {
     score,
-    low: fromLogOdds(logOdds(score) - Z_80_PERCENT * spread),
-    high: fromLogOdds(logOdds(score) + Z_80_PERCENT * spread),
-    chance: clamp(chance, LEAST_CHANCE, 1 - LEAST_CHANCE),
+    low: fromAngle(toAngle(score) - Z_80_PERCENT * spread),
+    high: fromAngle(toAngle(score) + Z_80_PERCENT * spread),
+    chance: clamp(chance, NEVER_CERTAIN, 1 - NEVER_CERTAIN),
     weightedAnswers: overall.weight,
     domains: domains.map(({ domainId, weightPercent, answers, mean }) => ({
       domainId,
@@ -108,23 +108,24 @@ interface Weighted {
 }
 
 /** How far the learner has moved since the average answer was given, by ridge regression of score on age. */
-function trendOf(answers: Weighted[], meanScore: number, doubt: number) {
+function trendOf(answers: Weighted[], doubt: number) {
   const total = (valueOf: (answer: Weighted) => number) => sum(answers.map((one) => one.weight * valueOf(one)));
   const meanAge = total(({ age }) => age) / (total(() => 1) || 1);
   const evidence = total(({ age }) => (age - meanAge) ** 2) + doubt;
   const gainPerAge = total(({ age, score }) => (meanAge - age) * score) / evidence;
-  return { gain: gainPerAge * meanAge, variance: (meanAge ** 2 * meanScore * (1 - meanScore)) / evidence };
+  return { gain: gainPerAge * meanAge, noise: meanAge ** 2 / evidence };
 }
 
 function posterior(answers: Weighted[], priorMean: number, priorWeight: number) {
   const weight = sum(answers.map((answer) => answer.weight));
   const total = weight + priorWeight;
   const mean = (sum(answers.map((answer) => answer.weight * answer.score)) + priorMean * priorWeight) / total;
-  return { weight, mean, variance: (mean * (1 - mean)) / (total + 1), priorShare: priorWeight / total };
+  return { weight, mean, noise: 1 / (total + 1), priorShare: priorWeight / total };
 }
 
-const logOdds = (share: number): number => Math.log(share / (1 - share));
-const fromLogOdds = (value: number): number => 1 / (1 + Math.exp(-value));
+/** On this scale a share of n answers has a variance of 1/4n wherever it lies, so ranges narrow near 0 and 1. */
+const toAngle = (share: number): number => Math.asin(Math.sqrt(share));
+const fromAngle = (angle: number): number => Math.sin(clamp(angle, 0, Math.PI / 2)) ** 2;
 
 /** A logistic fit, within 0.0002 of the normal distribution. */
-const normalCdf = (z: number): number => fromLogOdds(1.5976 * z + 0.070566 * z ** 3);
+const normalCdf = (z: number): number => 1 / (1 + Math.exp(-1.5976 * z - 0.070566 * z ** 3));
