@@ -1,0 +1,40 @@
+import { type MockSession, formatCountdown, secondsLeft } from '@certprep/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTranslation } from '@/i18n';
+import { Text, announce, space } from '@/ui';
+
+const ANNOUNCED_MINUTES = [1, 5, 10];
+
+interface Props {
+  mock: MockSession;
+  now: () => number;
+  onTimeUp: () => void;
+}
+
+export function Countdown({ mock, now, onTimeUp }: Props) {
+  const { t } = useTranslation('exam');
+  const [seconds, setSeconds] = useState(() => secondsLeft(mock, now()));
+  const tick = useEffectEvent(() => {
+    const left = secondsLeft(mock, now());
+    setSeconds(left);
+    const crossed = ANNOUNCED_MINUTES.find((minutes) => left <= minutes * 60 && seconds > minutes * 60);
+    if (left === 0) onTimeUp();
+    else if (crossed) announce(t('lastMinutes', { count: crossed }));
+  });
+  useEffect(() => {
+    const timer = setInterval(() => tick(), 1000);
+    return () => clearInterval(timer);
+  }, []);
+  const time = formatCountdown(seconds);
+  return (
+    <Text
+      variant="heading"
+      color="onBand"
+      role="timer"
+      aria-label={t('timeLeft', { time })}
+      style={{ fontVariant: ['tabular-nums'], paddingHorizontal: space.xs }}
+    >
+      {time}
+    </Text>
+  );
+}

@@ -1,0 +1,120 @@
+import { displayOrder, localize } from '@certprep/core';
+import { useState } from 'react';
+import { View, type ViewInstance } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { Column, PackText, RADIUS, Row, Tappable, Text, space, useColors } from '@/ui';
+import { ItemFeedback } from '../item-feedback';
+import { Draggable } from './draggable';
+import type { KindProps } from './kind-props';
+import { pickBox } from './pick-box';
+
+type Props = KindProps<'match' | 'categorize'>;
+
+export function Placement(props: Props) {
+  const { t } = useTranslation('questions');
+  const { question, language, results } = props;
+  if (!results) return <PlacementBoard {...props} />;
+  const targetName = (id: unknown) => {
+    const target = question.payload.targets.find((candidate) => candidate.id === id);
+    return target && localize(target.text, language).value;
+  };
+  return question.payload.items.map(({ id, text, why }, index) => {
+    const { status, given, expected } = results[index]!;
+    return (
+      <ItemFeedback
+        key={id}
+        {...{ status, text, why, language }}
+        given={targetName(given)}
+        expected={targetName(expected) ?? t('nowhere')}
+      />
+    );
+  });
+}
+
+function PlacementBoard({ question, answer, language, runId, onChange }: Props) {
+  const { t } = useTranslation('questions');
+  const colors = useColors();
+  const [heldId, setHeldId] = useState<string>();
+  const [targetViews] = useState(() => new Map<string, ViewInstance | null>());
+  const items = displayOrder(question.payload.items, runId, question.id);
+  const targets = displayOrder(question.payload.targets, runId, `${question.id}/targets`);
+
+  function place(itemId: string, targetId?: string) {
+    const isDisplaced = (target: string) => question.kind === 'match' && target === targetId;
+    const kept = Object.entries(answer).filter(([item, target]) => item !== itemId && !isDisplaced(target));
+    onChange(Object.fromEntries(targetId ? [...kept, [itemId, targetId]] : kept));
+    setHeldId(undefined);
+  }
+
+  function drop(itemId: string, x: number, y: number) {
+    for (const [targetId, view] of targetViews) {
+      view?.measureInWindow((left, top, width, height) => {
+        if (x >= left && x <= left + width && y >= top && y <= top + height) place(itemId, targetId);
+      });
+    }
+  }
+
+  const chipsIn = (targetId?: string) =>
+    items
+      .filter(({ id }) => answer[id] === targetId)
+      .map(({ id, text }) => {
+        const name = localize(text, language).value;
+        return (
+          <Draggable key={id} onLift={() => setHeldId(id)} onDrop={(x, y) => drop(id, x, y)}>
+            <Tappable
+              testID={`item-${id}`}
+              label={targetId ? t('takeBack', { step: name }) : name}
+              {...{ 'aria-pressed': id === heldId }}
+              onPress={() => (targetId ? place(id) : setHeldId(id))}
+              style={pickBox(colors, id === heldId)}
+            >
+              <PackText text={text} language={language} selectable={false} />
+            </Tappable>
+          </Draggable>
+        );
+      });
+  // The held item's group rises, so that the item passes over the others.
+  const layerOf = (targetId?: string) => ({ zIndex: heldId && answer[heldId] === targetId ? 1 : 0 });
+
+  return (
+    <Column gap="sm">
+      <Text variant="small" color="muted">
+        {t('placeHelp')}
+      </Text>
+      <Row wrap style={layerOf()}>
+        {chipsIn()}
+      </Row>
+      {targets.map(({ id, text }) => (
+        <View
+          key={id}
+          ref={(view) => void targetViews.set(id, view)}
+          style={[
+            layerOf(id),
+            {
+              padding: space.sm,
+              borderRadius: RADIUS,
+              borderWidth: 2,
+              borderStyle: 'dashed',
+              borderColor: heldId ? colors.accent : colors.hairline,
+              backgroundColor: colors.raised,
+            },
+          ]}
+        >
+          <Tappable
+            testID={`target-${id}`}
+            label={t('placeIn', { target: localize(text, language).value })}
+            onPress={() => heldId && place(heldId, id)}
+          >
+            <PackText variant="strong" text={text} language={language} />
+            {!Object.values(answer).includes(id) && (
+              <Text variant="small" color={heldId ? 'accent' : 'muted'}>
+                {t(heldId ? 'placeHere' : 'emptyPlace')}
+              </Text>
+            )}
+          </Tappable>
+          <Row wrap>{chipsIn(id)}</Row>
+        </View>
+      ))}
+    </Column>
+  );
+}

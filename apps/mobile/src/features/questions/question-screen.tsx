@@ -1,0 +1,55 @@
+import type { Language } from '@certprep/core';
+import { type ReactNode, useEffect, useRef } from 'react';
+import type { ScrollViewInstance } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { ScrollViewContainer } from 'react-native-reorderable-list';
+import { useTranslation } from '@/i18n';
+import { Badge, Screen, type ScreenProps, Tappable } from '@/ui';
+import { QuestionView, type QuestionViewProps } from './question-view';
+
+interface Props extends Omit<ScreenProps, 'children'> {
+  view: QuestionViewProps;
+  onLanguage: (language: Language) => void;
+  /** Below the question. */
+  children?: ReactNode;
+}
+
+// The ordering form's list scrolls its page through this container.
+const Scroller = ScrollViewContainer as NonNullable<ScreenProps['scroller']>;
+
+/** One question on a screen, in study, in a mock or in a review. */
+export function QuestionScreen({ view, onLanguage, actions, children, ...screen }: Props) {
+  const { t } = useTranslation('questions');
+  const scrollRef = useRef<ScrollViewInstance>(null);
+  useEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [view.question.id, view.isRevealed]);
+  const other = view.language === 'en' ? 'fr' : 'en';
+  const toggle = (
+    <Tappable
+      label={t('switchLanguage', { lng: view.language })}
+      onPress={() => onLanguage(other)}
+      style={{ alignItems: 'center' }}
+    >
+      <Badge tone="onBand" text={other.toUpperCase()} />
+    </Tappable>
+  );
+  return (
+    <GestureHandlerRootView style={{ flex: 1 }}>
+      <Screen
+        {...screen}
+        scroller={Scroller}
+        scrollRef={scrollRef}
+        actions={
+          <>
+            {actions}
+            {toggle}
+          </>
+        }
+      >
+        <QuestionView key={view.question.id} {...view} />
+        {children}
+      </Screen>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,48 @@
+import { CORRECT_FROM, type Language, type Question, type Scored, isPbq } from '@certprep/core';
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { useEffect } from 'react';
+import { useTranslation } from '@/i18n';
+import { useFormat } from '@/i18n/format';
+import { Column, Icon, Notice, PackText, RADIUS, Row, Section, Text, announce, space, useColors } from '@/ui';
+
+export function Verdict({ question, scored, language }: { question: Question; scored: Scored; language: Language }) {
+  const { t } = useTranslation('questions');
+  const format = useFormat();
+  const colors = useColors();
+  const isBlank = scored.items.every(({ given }) => given === null);
+  const title = t(scored.correct ? 'correct' : isBlank ? 'unanswered' : 'incorrect');
+  useEffect(() => announce(title), [title]);
+  const partial = t('partialScore', {
+    score: format.percent(scored.partialScore * 100),
+    threshold: format.percent(CORRECT_FROM * 100),
+  });
+  return (
+    <Column gap="lg" testID="verdict">
+      <Notice
+        tone={scored.correct ? 'right' : 'caution'}
+        title={title}
+        message={isPbq(question) ? partial : undefined}
+      />
+      {question.explanation.en !== '' && (
+        <Section title={t('explanation')}>
+          <PackText text={question.explanation} language={language} />
+        </Section>
+      )}
+      {question.hook.en !== '' && (
+        <Column
+          gap="xs"
+          testID="hook"
+          style={{ padding: space.lg, borderRadius: RADIUS, backgroundColor: colors.hook }}
+        >
+          <Row gap="xs">
+            <Icon glyph={Lightbulb} color="onHook" size={18} />
+            <Text variant="badge" color="onHook">
+              {t('hook')}
+            </Text>
+          </Row>
+          <PackText variant="sign" color="onHook" text={question.hook} language={language} />
+        </Column>
+      )}
+    </Column>
+  );
+}
