@@ -42,3 +42,4 @@ export type { ItemResult, ItemStatus } from './questions/kinds/kind.ts';
 export type { OrderAnswer, OrderPayload } from './questions/kinds/order.ts';
 export type { PickAnswer } from './questions/kinds/picks.ts';
 export type { PlacementAnswer, PlacementPayload } from './questions/kinds/placement.ts';
+export * from './api/bodies.ts';

@@ -1,4 +1,5 @@
 import { type Type, type } from 'arktype';
+import { replyShapes } from './api/bodies.ts';
 import { type Catalog, type Pack, PACK_FORMAT_VERSION, catalogEntryShape, glossaryEntryShape } from './pack/pack.ts';
 import { packFaults } from './pack/pack-faults.ts';
 import { simTaskShape } from './pack/sim-task.ts';
@@ -41,3 +42,12 @@ export const entitySchemas = {
   mark: type(markShape),
   report: type(reportShape),
 };
+
+export const replySchemas = {
+  session: type(replyShapes.session),
+  entitlements: type(replyShapes.entitlements),
+  activation: type(replyShapes.activation),
+};
+
+/** Whether a schema's result is a list of faults. */
+export const isInvalid = (result: unknown): result is type.errors => result instanceof type.errors;

@@ -7,15 +7,14 @@ const ANNOUNCED_MINUTES = [1, 5, 10];
 
 interface Props {
   mock: MockSession;
-  now: () => number;
   onTimeUp: () => void;
 }
 
-export function Countdown({ mock, now, onTimeUp }: Props) {
+export function Countdown({ mock, onTimeUp }: Props) {
   const { t } = useTranslation('exam');
-  const [seconds, setSeconds] = useState(() => secondsLeft(mock, now()));
+  const [seconds, setSeconds] = useState(() => secondsLeft(mock, Date.now()));
   const tick = useEffectEvent(() => {
-    const left = secondsLeft(mock, now());
+    const left = secondsLeft(mock, Date.now());
     setSeconds(left);
     const crossed = ANNOUNCED_MINUTES.find((minutes) => left <= minutes * 60 && seconds > minutes * 60);
     if (left === 0) onTimeUp();

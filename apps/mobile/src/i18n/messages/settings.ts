@@ -11,10 +11,8 @@ export const settings = defineMessages(
     downloads: 'Downloads',
     noDownloads: 'Tracks that you unlock appear here.',
     remove: 'Remove the download of {{track}}',
-    get: 'Download {{track}}',
     keepsProgress: 'Removing a download keeps your progress.',
     server: 'Server address',
-    save: 'Save',
     about: 'Disclaimer',
     disclaimer:
       'Cert Prep is an independent study aid. It is not affiliated with or endorsed by any certifying body, and it guarantees no exam result. Its questions are written and checked by AI models and may hold mistakes.',
@@ -24,7 +22,6 @@ export const settings = defineMessages(
       remember: 'Keep it with memory hooks and spaced review',
       sit: 'Sit timed mock exams, even offline',
       accept: 'Accept and continue',
-      acceptAndSignIn: 'Accept and sign in',
     },
   },
   {
@@ -37,10 +34,8 @@ export const settings = defineMessages(
     downloads: 'Téléchargements',
     noDownloads: 'Les parcours que vous débloquez apparaissent ici.',
     remove: 'Supprimer le téléchargement de {{track}}',
-    get: 'Télécharger {{track}}',
     keepsProgress: 'Supprimer un téléchargement conserve votre progression.',
     server: 'Adresse du serveur',
-    save: 'Enregistrer',
     about: 'Avertissement',
     disclaimer:
       'Cert Prep est un outil d’étude indépendant. Il n’est ni affilié à un organisme de certification ni approuvé par l’un d’eux, et ne garantit aucun résultat. Ses questions sont rédigées et vérifiées par des modèles d’IA et peuvent contenir des erreurs.',
@@ -50,7 +45,6 @@ export const settings = defineMessages(
       remember: 'Retenez grâce aux aide-mémoire et à la révision espacée',
       sit: 'Passez des examens blancs, même hors ligne',
       accept: 'Accepter et continuer',
-      acceptAndSignIn: 'Accepter et me connecter',
     },
   },
 );

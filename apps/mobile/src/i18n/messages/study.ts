@@ -18,11 +18,8 @@ export const study = defineMessages(
       correct: 'answered correctly',
       comeBack: 'Each question comes back for review just before you would forget it.',
       done: 'Done',
-      item: 'Question {{place}}',
       more: 'Unlock the full track to study beyond the previews.',
     },
-    none: 'No session under way',
-    toTrack: 'Back to the track',
     review: {
       title: 'Review',
       nothingDue: 'Nothing due — next review on {{date}}.',
@@ -53,11 +50,8 @@ export const study = defineMessages(
       correct: 'de bonnes réponses',
       comeBack: 'Chaque question revient en révision juste avant que vous ne l’oubliiez.',
       done: 'Terminer',
-      item: 'Question {{place}}',
       more: 'Débloquez le parcours pour aller au-delà de l’aperçu.',
     },
-    none: 'Aucune session en cours',
-    toTrack: 'Retour au parcours',
     review: {
       title: 'Révision',
       nothingDue: 'Rien à réviser — prochaine révision le {{date}}.',

@@ -23,7 +23,7 @@ export function Fillin({ question, answer, language, onChange, results }: KindPr
         literal
         maxLength={LONGEST_ANSWER}
         label={localize(label, language).value}
-        value={answer[id] ?? ''}
+        defaultValue={answer[id]}
         onChangeText={(typed) => onChange({ ...answer, [id]: typed })}
       />
     );

@@ -1,0 +1,1 @@
+export { TrackHomeScreen as default } from '@/features/track/track-home-screen';

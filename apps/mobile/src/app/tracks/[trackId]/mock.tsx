@@ -1,0 +1,1 @@
+export { MockStartScreen as default } from '@/features/exam/mock-start-screen';

@@ -1,0 +1,104 @@
+import { type Question, examOf, isPass, scoreAnswer, scorePercent } from '@certprep/core';
+import { Redirect } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import TrendingUp from 'lucide-react-native/icons/trending-up';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { useFormat } from '@/i18n/format';
+import { Badge, Bar, Button, Column, ListRow, Notice, Ring, Row, Screen, Section, Split, Text } from '@/ui';
+import { AnswerGrid, AnswerReview } from '../questions/answer-review';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { withTrack } from '../track/track-gate';
+import { trackPath } from '../track/track-path';
+import type { OpenTrack } from '../track/use-open-track';
+import { useMock } from './use-mock';
+
+function Results(open: OpenTrack) {
+  const { t } = useTranslation('exam');
+  const format = useFormat();
+  const sitting = useMock();
+  const [review, setReview] = useState<{ questions: Question[]; firstIndex: number }>();
+  if (sitting === 'loading') return null;
+  if (sitting === 'missing') return <NotFoundScreen />;
+  const { track } = open;
+  const { mock, questions } = sitting;
+  if (mock.state === 'inProgress') return <Redirect href={trackPath(track.id, `exam/${mock.id}`)} />;
+  if (review)
+    return (
+      <AnswerReview
+        {...review}
+        track={track}
+        answers={mock.answers}
+        runId={mock.id}
+        onClose={() => setReview(undefined)}
+      />
+    );
+
+  const exam = examOf(track, mock.examCode);
+  const { passPercent } = exam.mockConfig;
+  const passed = isPass(mock.score, passPercent);
+  const mistakes = questions.filter((question) => !scoreAnswer(question, mock.answers[question.id]).correct);
+
+  const hero = (
+    <Row gap="lg">
+      <Ring share={mock.score}>
+        <Text variant="title" color="onBand" testID="mock-score">
+          {format.percent(scorePercent(mock.score))}
+        </Text>
+      </Ring>
+      <Column gap="sm" grow style={{ alignItems: 'flex-start' }}>
+        <Badge
+          tone={passed ? 'right' : 'caution'}
+          icon={passed ? Check : TrendingUp}
+          text={t(passed ? 'passed' : 'failed')}
+        />
+        <Text color="onBand">{t('targetIs', { percent: format.percent(passPercent) })}</Text>
+      </Column>
+    </Row>
+  );
+  const domains = (
+    <Section title={t('byDomain')}>
+      <View>
+        {exam.domains.map(({ id }) => {
+          const score = mock.domainScores[id];
+          return (
+            score !== undefined && (
+              <ListRow key={id} title={open.domainName(id)} detail={format.percent(scorePercent(score))}>
+                <Bar share={score} color={isPass(score, passPercent) ? 'right' : 'caution'} />
+              </ListRow>
+            )
+          );
+        })}
+      </View>
+    </Section>
+  );
+  const items = (
+    <Section title={t('items')}>
+      <AnswerGrid
+        questions={questions}
+        answers={mock.answers}
+        onPick={(firstIndex) => setReview({ questions, firstIndex })}
+      />
+    </Section>
+  );
+  return (
+    <Screen
+      wide
+      title={t('results')}
+      subtitle={format.instant(mock.startedAt)}
+      back={trackPath(track.id)}
+      hero={hero}
+      footer={
+        mistakes.length > 0 && (
+          <Button label={t('reviewMistakes')} onPress={() => setReview({ questions: mistakes, firstIndex: 0 })} />
+        )
+      }
+    >
+      {mock.state === 'expired' && <Notice message={t('expired')} />}
+      <Split first={domains} second={items} />
+    </Screen>
+  );
+}
+
+export const ResultsScreen = withTrack(Results);

@@ -1,0 +1,56 @@
+import { BOX_INTERVALS, nextReviewDay, reviewQueue } from '@certprep/core';
+import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { View } from 'react-native';
+import { useTranslation } from '@/i18n';
+import { useFormat } from '@/i18n/format';
+import { Badge, Button, EmptyState, ListRow, Screen, Text } from '@/ui';
+import { withTrack } from '../track/track-gate';
+import { trackPath } from '../track/track-path';
+import type { OpenTrack } from '../track/use-open-track';
+import { useStartRun } from './use-start-run';
+
+function Review(open: OpenTrack) {
+  const { t } = useTranslation('study');
+  const format = useFormat();
+  const { track, questions, progress, today } = open;
+  const starter = useStartRun(open);
+  const due = reviewQueue(questions, progress.cards, today);
+  const frame = { title: t('review.title'), subtitle: format.text(track.title), back: trackPath(track.id) };
+
+  if (due.length === 0) {
+    const next = nextReviewDay(questions, progress.cards, today);
+    return (
+      <Screen {...frame}>
+        {next ? (
+          <EmptyState icon={CalendarCheck} title={t('review.nothingDue', { date: format.day(next) })} />
+        ) : (
+          <EmptyState icon={CalendarCheck} title={t('review.noCards')} message={t('review.noCardsHelp')} />
+        )}
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...frame}
+      footer={<Button label={t('review.start', { count: due.length })} onPress={() => starter.start(due, 'review')} />}
+    >
+      {starter.failure}
+      <Text color="muted">{t('review.help')}</Text>
+      <View>
+        {BOX_INTERVALS.map((days, index) => {
+          const count = due.filter(({ id }) => progress.cards[id]?.box === index + 1).length;
+          return (
+            <ListRow
+              key={days}
+              title={t('review.box', { box: index + 1 })}
+              detail={t('review.interval', { count: days })}
+              trailing={<Badge tone={count > 0 ? 'route' : 'neutral'} text={`${count}`} />}
+            />
+          );
+        })}
+      </View>
+    </Screen>
+  );
+}
+
+export const ReviewScreen = withTrack(Review);

@@ -1,0 +1,1 @@
+export const trackPath = (trackId: string, page = '') => `/tracks/${trackId}${page && `/${page}`}`;

@@ -1,0 +1,10 @@
+export * from './account';
+export { CAN_CHOOSE_SERVER, DEFAULT_SERVER_URL } from './api';
+export { type Run, collections } from './collections';
+export { useCollection } from './database';
+export * from './failure';
+export * from './mocks';
+export { downloadPack, removePack, useDownloads } from './packs';
+export { countUnsyncedAnswers } from './queue';
+export * from './settings';
+export { beginRun, changeRun, saveReport, submitAnswer } from './study';

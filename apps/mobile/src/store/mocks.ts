@@ -1,0 +1,59 @@
+import { type Language, type MockSession, type MockStart, buildMock, finishMock } from '@certprep/core';
+import { nanoid } from 'nanoid';
+import { collections } from './collections';
+import { type Transaction, transact } from './database';
+import { enqueue } from './queue';
+import { recordAttempt } from './study';
+
+type MockKey = Pick<MockSession, 'id' | 'trackId'>;
+
+function saveMock(transaction: Transaction, mock: MockSession) {
+  transaction.set(collections.mocks(mock.trackId), mock.id, mock);
+  enqueue(transaction, 'mockSession', mock.id, mock);
+}
+
+export async function startMock(request: Omit<MockStart, 'id' | 'now'>): Promise<string> {
+  const mock = buildMock({ ...request, id: nanoid(), now: Date.now() });
+  const byId = new Map(request.questions.map((question) => [question.id, question]));
+  await transact((transaction) => {
+    saveMock(transaction, mock);
+    transaction.set(
+      collections.sitting(mock.id),
+      'questions',
+      mock.questionIds.flatMap((id) => byId.get(id) ?? []),
+    );
+  });
+  return mock.id;
+}
+
+/** `index` moves the learner to that item in the same step. */
+export const changeMock = (
+  { id, trackId }: MockKey,
+  change: (mock: MockSession, now: number) => MockSession,
+  index?: number,
+) =>
+  transact(async (transaction) => {
+    const mock = await transaction.get(collections.mocks(trackId), id);
+    if (mock?.state !== 'inProgress') return;
+    saveMock(transaction, change(mock, Date.now()));
+    if (index !== undefined) transaction.set(collections.sitting(id), 'index', index);
+  });
+
+export const setMockLanguage = ({ id }: MockKey, language: Language) =>
+  transact((transaction) => transaction.set(collections.sitting(id), 'language', language));
+
+/** Submits the mock, or expires it if time is up, exactly once. */
+export const endMock = ({ id, trackId }: MockKey) =>
+  transact(async (transaction) => {
+    const running = await transaction.get(collections.mocks(trackId), id);
+    const questions = await transaction.get(collections.sitting(id), 'questions');
+    if (running?.state !== 'inProgress' || !questions) return;
+    const { mock, attempts } = finishMock({ mock: running, questions, now: Date.now(), zone: 'system' });
+    saveMock(transaction, mock);
+    for (const attempt of attempts)
+      await recordAttempt(
+        transaction,
+        questions.find((question) => question.id === attempt.questionId)!,
+        attempt,
+      );
+  });
