@@ -11,10 +11,7 @@ const forbid = (files, ...patterns) => ({
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
 const notApps = ban('^@certprep/(mobile|server)|/apps/', 'Apps use packages, and never each other.');
-const notHosts = ban(
-  '^(node:|react|expo|@certprep/authoring)',
-  'The rules and the simulators know nothing of React, Node or I/O.',
-);
+const notHosts = ban('^(node:|react|expo|@certprep/authoring)', 'The rules know nothing of React, Node or I/O.');
 const appWide = [
   notApps,
   ban('^(node:|@certprep/authoring)', 'The app runs on phones.'),
@@ -48,8 +45,7 @@ export default defineConfig(
     languageOptions: { globals: { jest: 'readonly', beforeEach: 'readonly', afterEach: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
-  forbid(['packages/core/**'], notApps, notHosts, ban('^@certprep/labs', 'The simulators build on the rules.')),
-  forbid(['packages/labs/**'], notApps, notHosts),
+  forbid(['packages/core/**'], notApps, notHosts),
   forbid(['packages/authoring/**', 'apps/server/**'], notApps),
   layer('app', 'ui', 'store', 'platform'),
   layer('features', 'app'),

@@ -1,8 +1,10 @@
 import { test as base, expect } from '@playwright/test';
+import { Learner } from './learner.ts';
 import { Server } from './server.ts';
 
 /** Each test has a server of its own, and fails on an uncaught error in the page. */
-export const test = base.extend<{ server: Server }>({
+export const test = base.extend<{ server: Server; learner: Learner }>({
+  learner: ({ page, server }, use) => use(new Learner(page, server)),
   server: async ({}, use) => {
     const server = new Server();
     await server.start();

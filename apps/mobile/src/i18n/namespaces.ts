@@ -1,12 +1,10 @@
 import { account } from './messages/account';
 import { catalog } from './messages/catalog';
-import { coach } from './messages/coach';
 import { common } from './messages/common';
 import { exam } from './messages/exam';
-import { labs } from './messages/labs';
 import { questions } from './messages/questions';
 import { readiness } from './messages/readiness';
 import { settings } from './messages/settings';
 import { study } from './messages/study';
 
-export const namespaces = { account, catalog, coach, common, exam, labs, questions, readiness, settings, study };
+export const namespaces = { account, catalog, common, exam, questions, readiness, settings, study };

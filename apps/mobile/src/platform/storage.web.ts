@@ -1,4 +1,4 @@
-import { openDB } from 'idb';
+import { openDB, unwrap } from 'idb';
 import type { Storage } from './storage-port';
 
 const NAME = 'certprep';
@@ -20,13 +20,19 @@ export function createStorage(): Storage {
     },
     async commit(writes, erase) {
       const { store, done } = (await opening).transaction(RECORDS, 'readwrite');
-      await Promise.all([
-        done,
-        erase && store.clear(),
-        ...writes.map(({ collection, id, value }) =>
-          value === undefined ? store.delete([collection, id]) : store.put(value, [collection, id]),
-        ),
-      ]);
+      const transaction = unwrap(store.transaction) as IDBTransaction;
+      const records = transaction.objectStore(RECORDS);
+      try {
+        if (erase) records.clear();
+        for (const { collection, id, value } of writes) {
+          if (value === undefined) records.delete([collection, id]);
+          else records.put(value, [collection, id]);
+        }
+      } catch {
+        // A request that throws would otherwise leave the earlier ones to commit. Aborting rejects `done`.
+        transaction.abort();
+      }
+      await done;
       tabs.postMessage(erase ? null : [...new Set(writes.map(({ collection }) => collection))]);
     },
     // Locks exist only on HTTPS and on localhost.

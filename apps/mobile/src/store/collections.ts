@@ -32,6 +32,8 @@ export interface DeviceRecords {
   /** A sign-out that the server has yet to hear of. */
   owesSignOut: boolean;
   entitlements: Entitlement[];
+  /** The mock started last, while it runs, so that a launch can notice its end without loading its track. */
+  runningMock: Pick<MockSession, 'id' | 'trackId' | 'endsAt'>;
   /** The installed pack's version, by track id. */
   packVersions: Partial<Keyed<number>>;
 }

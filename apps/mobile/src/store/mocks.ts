@@ -17,6 +17,7 @@ export async function startMock(request: Omit<MockStart, 'id' | 'now'>): Promise
   const byId = new Map(request.questions.map((question) => [question.id, question]));
   await transact((transaction) => {
     saveMock(transaction, mock);
+    transaction.set(collections.device, 'runningMock', { id: mock.id, trackId: mock.trackId, endsAt: mock.endsAt });
     transaction.set(
       collections.sitting(mock.id),
       'questions',
@@ -50,6 +51,8 @@ export const endMock = ({ id, trackId }: MockKey) =>
     if (running?.state !== 'inProgress' || !questions) return;
     const { mock, attempts } = finishMock({ mock: running, questions, now: Date.now(), zone: 'system' });
     saveMock(transaction, mock);
+    if ((await transaction.get(collections.device, 'runningMock'))?.id === id)
+      transaction.set(collections.device, 'runningMock', undefined);
     for (const attempt of attempts)
       await recordAttempt(
         transaction,

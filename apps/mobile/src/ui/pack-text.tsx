@@ -13,8 +13,12 @@ interface Props extends TextProps {
   renderProse?: (prose: string) => ReactNode;
 }
 
-// French spaces its punctuation, which must not start a line.
-const bindPunctuation = (prose: string) => prose.replace(/ ([?!:;»%])/g, '\u00a0$1').replace(/« /g, '«\u00a0');
+// French spaces its punctuation and its thousands, which must not start a line.
+const bindPunctuation = (prose: string) =>
+  prose
+    .replace(/ ([?!:;»%])/g, '\u00a0$1')
+    .replace(/(\d) (?=\d{3}\b)/g, '$1\u00a0')
+    .replace(/« /g, '«\u00a0');
 
 /** Text from a pack. It is never markup: backticks only switch to the monospaced face. */
 export function PackText({ text, language, renderProse = (prose) => prose, ...rest }: Props) {

@@ -1,15 +1,7 @@
 import { type Href, router } from 'expo-router';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode, Ref } from 'react';
-import {
-  KeyboardAvoidingView,
-  Platform,
-  ScrollView,
-  type ScrollViewInstance,
-  type ScrollViewProps,
-  View,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, type ScrollViewProps, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '@/i18n';
 import { IconButton } from './button';
@@ -38,8 +30,9 @@ export interface ScreenProps {
   footer?: ReactNode;
   wide?: boolean;
   /** The scrolling container, or `null` when the content scrolls by itself. */
-  scroller?: ((props: ScrollViewProps & { ref?: Ref<ScrollViewInstance> }) => ReactNode) | null;
-  scrollRef?: Ref<ScrollViewInstance>;
+  scroller?: ((props: ScrollViewProps) => ReactNode) | null;
+  /** A new value starts the content afresh, at its top. */
+  contentKey?: string;
   children: ReactNode;
 }
 
@@ -55,7 +48,7 @@ export function Screen({
   footer,
   wide,
   scroller: Scroller = DefaultScroller,
-  scrollRef,
+  contentKey,
   children,
 }: ScreenProps) {
   const { t } = useTranslation();
@@ -82,7 +75,7 @@ export function Screen({
                 onPress={typeof back === 'function' ? back : () => goBack(back)}
               />
             )}
-            <View style={{ flex: 1, paddingVertical: space.xs }}>
+            <View style={{ flex: 1, paddingVertical: space.sm }}>
               <Heading level={1} color="onBand" maxFontSizeMultiplier={1.5}>
                 {title}
               </Heading>
@@ -99,7 +92,7 @@ export function Screen({
       </View>
       {Scroller ? (
         <Scroller
-          ref={scrollRef}
+          key={contentKey}
           keyboardShouldPersistTaps="handled"
           tabIndex={Platform.OS === 'web' ? 0 : undefined}
           style={{ flex: 1 }}

@@ -10,6 +10,7 @@ import { useTranslation } from '@/i18n';
 import { useFormat } from '@/i18n/format';
 import { refreshFromServer, useDevice } from '@/store';
 import { Badge, Button, EmptyState, IconButton, ListRow, Notice, Row, Screen, Section, Text, space } from '@/ui';
+import { useOverdueMock } from '../exam/use-overdue-mock';
 import { useNewRelease } from '../shell/root-layout';
 import { useAction } from '../shell/use-action';
 import { useClock } from '../shell/use-clock';
@@ -20,6 +21,7 @@ export function CatalogScreen() {
   const { catalog, account } = useDevice();
   const { apply } = useNewRelease();
   const action = useAction();
+  useOverdueMock();
   const providers = [...new Set(catalog?.tracks.map(({ track }) => track.provider))];
   return (
     <Screen

@@ -62,7 +62,7 @@ export function AnswerReview({ track, questions, answers, runId, firstIndex, onC
       onLanguage={setLanguage}
       view={{ question, answer: answers[question.id], language, runId, isRevealed: true }}
     >
-      <ReportButton key={`report-${question.id}`} track={track} question={question} language={language} />
+      <ReportButton track={track} question={question} language={language} />
     </QuestionScreen>
   );
 }

@@ -1,6 +1,5 @@
 import type { Language } from '@certprep/core';
-import { type ReactNode, useEffect, useRef } from 'react';
-import type { ScrollViewInstance } from 'react-native';
+import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useTranslation } from '@/i18n';
@@ -14,16 +13,12 @@ interface Props extends Omit<ScreenProps, 'children'> {
   children?: ReactNode;
 }
 
-// The ordering form's list scrolls its page through this container.
+// The ordering form's list scrolls its page through this container, and the two must unmount together.
 const Scroller = ScrollViewContainer as NonNullable<ScreenProps['scroller']>;
 
 /** One question on a screen, in study, in a mock or in a review. */
 export function QuestionScreen({ view, onLanguage, actions, children, ...screen }: Props) {
   const { t } = useTranslation('questions');
-  const scrollRef = useRef<ScrollViewInstance>(null);
-  useEffect(() => {
-    scrollRef.current?.scrollTo({ y: 0, animated: false });
-  }, [view.question.id, view.isRevealed]);
   const other = view.language === 'en' ? 'fr' : 'en';
   const toggle = (
     <Tappable
@@ -38,8 +33,8 @@ export function QuestionScreen({ view, onLanguage, actions, children, ...screen 
     <GestureHandlerRootView style={{ flex: 1 }}>
       <Screen
         {...screen}
-        scroller={Scroller}
-        scrollRef={scrollRef}
+        scroller={view.question.kind === 'order' ? Scroller : undefined}
+        contentKey={`${view.question.id}/${view.isRevealed}`}
         actions={
           <>
             {actions}
@@ -47,7 +42,7 @@ export function QuestionScreen({ view, onLanguage, actions, children, ...screen 
           </>
         }
       >
-        <QuestionView key={view.question.id} {...view} />
+        <QuestionView {...view} />
         {children}
       </Screen>
     </GestureHandlerRootView>

@@ -5,6 +5,9 @@ import { useTranslation } from '@/i18n';
 import { useFormat } from '@/i18n/format';
 import { Column, Icon, Notice, PackText, RADIUS, Row, Section, Text, announce, space, useColors } from '@/ui';
 
+const keysOf = ({ payload }: Question) =>
+  'options' in payload ? payload.options.filter(({ id }) => payload.correct.includes(id)) : [];
+
 export function Verdict({ question, scored, language }: { question: Question; scored: Scored; language: Language }) {
   const { t } = useTranslation('questions');
   const format = useFormat();
@@ -18,11 +21,15 @@ export function Verdict({ question, scored, language }: { question: Question; sc
   });
   return (
     <Column gap="lg" testID="verdict">
-      <Notice
-        tone={scored.correct ? 'right' : 'caution'}
-        title={title}
-        message={isPbq(question) ? partial : undefined}
-      />
+      <Notice tone={scored.correct ? 'right' : 'caution'} title={title} message={isPbq(question) ? partial : undefined}>
+        {!scored.correct &&
+          keysOf(question).map(({ id, text }) => (
+            <Column key={id} style={{ gap: 0 }}>
+              <Text variant="small">{t('status.key')}</Text>
+              <PackText variant="strong" text={text} language={language} />
+            </Column>
+          ))}
+      </Notice>
       {question.explanation.en !== '' && (
         <Section title={t('explanation')}>
           <PackText text={question.explanation} language={language} />

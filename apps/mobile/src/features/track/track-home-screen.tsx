@@ -1,5 +1,5 @@
-import { STUDY_COUNTS, examsOf, isOverdue, reviewQueue } from '@certprep/core';
-import { Redirect, router } from 'expo-router';
+import { STUDY_COUNTS, examsOf, reviewQueue } from '@certprep/core';
+import { router } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import Flame from 'lucide-react-native/icons/flame';
@@ -14,7 +14,7 @@ import { Badge, Button, ListRow, Notice, Screen, Section, Segmented, Text } from
 import { DownloadButton } from '../catalog/download-button';
 import { ReadinessRing } from '../readiness/readiness-ring';
 import { useAction } from '../shell/use-action';
-import { useClock } from '../shell/use-clock';
+import { useOverdueMock } from '../exam/use-overdue-mock';
 import { useStartRun } from '../study/use-start-run';
 import { withTrack } from './track-gate';
 import { trackPath } from './track-path';
@@ -26,15 +26,13 @@ function TrackHome(open: OpenTrack) {
   const { entry, track, exam, access, hasPack, questions, progress, today, streak } = open;
   const starter = useStartRun(open);
   const action = useAction();
-  const now = useClock();
+  useOverdueMock();
   const run = useCollection(collections.run(track.id))?.run;
   const due = reviewQueue(questions, progress.cards, today);
   const exams = examsOf(track);
   const go = (page: string) => () => router.push(trackPath(track.id, page));
 
   const running = open.mocks.find(({ state }) => state === 'inProgress');
-  // The exam's screen scores a mock whose time ran out, and opens its results.
-  if (running && isOverdue(running, now)) return <Redirect href={trackPath(track.id, `exam/${running.id}`)} />;
 
   function nextStep() {
     if (access !== 'unlocked')

@@ -1,3 +1,0 @@
-import { defineMessages } from '../define-messages';
-
-export const labs = defineMessages({}, {});

@@ -1,0 +1,9 @@
+import { Command } from 'commander';
+import { codesCommand } from './codes.ts';
+import { contentCommand } from './content.ts';
+import { serveCommand } from './serve.ts';
+
+const program = new Command('certprep').description('Run Cert Prep and manage its content.');
+for (const command of [serveCommand, codesCommand, contentCommand]) program.addCommand(command);
+
+await program.parseAsync().catch((error: Error) => program.error(error.message));

@@ -1,0 +1,117 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { type Language, type Pack, type Question, keyAnswer } from '@certprep/core';
+import { type Page, expect } from '@playwright/test';
+import { type Server, dist } from './server.ts';
+
+export const TRACK = '/tracks/network-plus';
+export const pack = JSON.parse(readFileSync(join(dist, 'packs/network-plus.json'), 'utf8')) as Pack;
+
+/** Does what a learner does, by taps. Screens lower in the stack stay in the page, so only what is visible counts. */
+export class Learner {
+  readonly page: Page;
+  readonly server: Server;
+
+  constructor(page: Page, server: Server) {
+    this.page = page;
+    this.server = server;
+  }
+
+  button = (name: string | RegExp) =>
+    this.page.getByRole('button', { name, exact: true }).filter({ visible: true }).last();
+  part = (testId: string | RegExp) => this.page.getByTestId(testId).filter({ visible: true });
+  tap = (name: string | RegExp) => this.button(name).tap();
+  sees = (text: string | RegExp) => expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
+
+  async onboard(language: Language = 'en') {
+    await this.page.goto('/');
+    await this.page.getByRole('radio', { name: language === 'fr' ? 'Français' : 'English' }).tap();
+    await this.shoot('welcome');
+    await this.tap(/^Accept/);
+    await expect(this.button(/^Network\+/)).toBeVisible();
+  }
+
+  /** From the Sign-in screen. */
+  async signIn(email = 'learner@example.com') {
+    await this.page.getByRole('textbox', { name: /e-mail/i }).fill(email);
+    await this.part('account-go-on').tap();
+    await this.page.getByRole('textbox', { name: /six/i }).fill(await this.server.signInCode(email));
+    await this.shoot('sign-in');
+    await this.part('account-go-on').tap();
+    await expect(this.part('account-go-on')).toHaveCount(0);
+  }
+
+  /** From Activate Code. */
+  async activate(code: string) {
+    await this.page.getByRole('textbox', { name: /Access code|Code d’accès/ }).fill(code);
+    await this.tap(/^(Activate|Activer)$/);
+  }
+
+  /** From a locked Track Home to Activate Code, signed in. */
+  async reachActivation(email?: string) {
+    await this.tap(/^(Unlock|Débloquer)$/);
+    await this.tap(/^(Sign in|Se connecter)$/);
+    await this.signIn(email);
+  }
+
+  printedAccessCode = () => this.server.printed(/Access code for all tracks: (\w{12})/);
+
+  /** From a fresh install to an unlocked Track Home. */
+  async unlock() {
+    await this.onboard();
+    await this.tap(/^Network\+/);
+    await this.reachActivation();
+    await this.activate(await this.printedAccessCode());
+    await expect(this.button(/^Mock exam/)).toBeVisible();
+  }
+
+  async question(): Promise<Question> {
+    const testId = await this.part(/^question-/).getAttribute('data-testid');
+    return pack.questions.find(({ id }) => testId === `question-${id}`)!;
+  }
+
+  async giveKey(question: Question) {
+    for (const [name, value] of Object.entries(keyAnswer(question))) {
+      if (question.kind === 'fillin') await this.part(`blank-${name}`).fill(String(value));
+      else if (question.kind === 'order') {
+        await this.part(`step-${value}`).tap();
+        await expect(this.part(`step-${value}`)).toHaveCount(0);
+      } else if (question.kind === 'match' || question.kind === 'categorize') {
+        await this.part(`item-${name}`).tap();
+        await this.part(`target-${value}`).tap();
+        await expect(this.part(`item-${name}`)).toHaveAccessibleName(/^(Take back|Retirer)/);
+      } else {
+        const choice = this.part(`${question.kind === 'hotspot' ? 'region' : 'option'}-${value}`);
+        await choice.tap();
+        await expect(choice).toBeChecked();
+      }
+    }
+  }
+
+  /** Gives the key to the question in view, in a study run, and moves on. */
+  async study(): Promise<Question> {
+    const question = await this.question();
+    await this.giveKey(question);
+    await this.shoot(`ask-${question.kind}`);
+    await this.part('go-on').tap();
+    await expect(this.part('verdict')).toContainText(/^(Correct|Bonne réponse)/);
+    await this.shoot(`told-${question.kind}`);
+    await this.goOn(question);
+    return question;
+  }
+
+  async goOn({ id }: Question) {
+    await this.part('go-on').tap();
+    await expect(this.part(`question-${id}`)).toHaveCount(0);
+  }
+
+  private shot = new Set<string>();
+
+  /** Saves a screenshot when `SCREENSHOTS` names a folder. */
+  async shoot(name: string) {
+    if (!process.env.SCREENSHOTS || this.shot.has(name)) return;
+    this.shot.add(name);
+    await this.page.waitForTimeout(name === 'readiness' ? 3000 : 200);
+    await this.page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}.png`) });
+  }
+}

@@ -1,0 +1,92 @@
+import { cpSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { keyAnswer, scoreAnswer } from '@certprep/core';
+import { packSchema } from '@certprep/core/schemas';
+import { expect, onTestFinished, test } from 'vitest';
+import { stringify } from 'yaml';
+import { checkContent, describeFault } from './index.ts';
+
+const CONTENT = join(import.meta.dirname, '../../../content');
+
+test('the tracks that ship have no error, and their keys score 100%', () => {
+  const { packs, faults } = checkContent(CONTENT);
+  expect(faults.filter(({ isWarning }) => !isWarning).map(describeFault)).toEqual([]);
+  const questions = packs.flatMap((pack) => packSchema.assert(JSON.parse(JSON.stringify(pack))).questions);
+  expect(new Set(questions.map((question) => scoreAnswer(question, keyAnswer(question)).partialScore))).toEqual(
+    new Set([1]),
+  );
+});
+
+const both = (en) => ({ en, fr: `${en} en français` });
+const options = ['The longest one', 'Two', 'Three', 'Four'].map((text, index) => ({
+  text,
+  why: both(text),
+  correct: index === 0,
+}));
+const sound = {
+  id: 'q-1',
+  kind: 'single',
+  difficulty: 1,
+  stem: both('Which port is it'),
+  options,
+  explanation: both('Because'),
+  hook: both('A hook'),
+};
+
+function faultsOf(yaml) {
+  const dir = mkdtempSync(join(tmpdir(), 'certprep-content-'));
+  onTestFinished(() => rmSync(dir, { recursive: true }));
+  for (const folder of ['questions', 'images']) mkdirSync(join(dir, 'net', folder), { recursive: true });
+  cpSync(join(CONTENT, 'network-plus/track.yaml'), join(dir, 'net/track.yaml'));
+  writeFileSync(join(dir, 'net/images/bad.svg'), '<svg onload="x()"><script/></svg>');
+  writeFileSync(join(dir, 'net/questions/q.yaml'), yaml);
+  return checkContent(dir).faults.map(describeFault).join('\n');
+}
+const faultsIn = (...questions) =>
+  faultsOf(stringify({ objective: 'N10-009/1.1', questions }, { aliasDuplicateObjects: false }));
+
+test('a sound question has no fault', () => expect(faultsIn(sound)).not.toContain('q.yaml'));
+
+test('broken YAML and an unknown objective are named with their line', () => {
+  expect(faultsOf('objective: "N10-009/1.1"\nquestions: a : b')).toContain('q.yaml:2: error');
+  expect(faultsOf('questions: []\nobjective: "N10-009/9.9"')).toContain('q.yaml:2: error: track.yaml has no objective');
+});
+
+test.each([
+  [{ difficulty: 4 }, 'q.yaml:5: error: difficulty must be'],
+  [{ hint: 'x' }, 'hint must be removed'],
+  [{ hook: undefined }, 'q.yaml:3: error: q-1: the hook is missing'],
+  [{ hook: both('word '.repeat(21)) }, 'the en hook has more than 20 words'],
+  [{ stem: { en: 'Same', fr: 'Same' } }, 'the stem has no French of its own'],
+  [{ options: options.slice(0, 3) }, 'has four options'],
+  [{ options: options.map((option) => ({ ...option, correct: true })) }, 'has one correct option'],
+  [{ options: [...options.slice(0, 3), { text: 'All of the above', why: both('No') }] }, 'points at other options'],
+  [{ kind: 'multi' }, 'five or six options'],
+  [{ kind: 'multi' }, 'must say how many to choose'],
+  [{ preview: true, reserved: true }, 'a preview cannot be reserved'],
+  [{ image: 'none.svg' }, 'there is no picture'],
+  [{ image: 'bad.svg' }, 'may not use <script>'],
+  [{ image: 'bad.svg' }, 'styles, links or handlers'],
+])('%j fails', (change, message) => expect(faultsIn({ ...sound, ...change })).toContain(message));
+
+test.each(['the id is used twice', 'its hook is also that of', 'its explanation is also that of', 'its stem repeats'])(
+  'a copied question: %s',
+  (message) => {
+    expect(faultsIn(sound, sound)).toContain(message);
+  },
+);
+
+test.each([
+  'has 0 previews',
+  'size: short by 104 in n10-009-1',
+  'reserve: short by 21',
+  'coverage:',
+  'multi is under',
+  'PBQs are under',
+  'under 4 of match',
+  'level 1 is over',
+  'level 3 is under',
+  'the longest option scores 100.0% in fr',
+  'glossary:',
+])('a bank of one question misses the bar: %s', (message) => expect(faultsIn(sound)).toContain(message));

@@ -1,0 +1,3 @@
+export * from './check-content.ts';
+export * from './fault.ts';
+export * from './pack/write-packs.ts';

@@ -1,0 +1,83 @@
+import { listOf, trackShape } from '@certprep/core';
+import { type } from 'arktype';
+
+const strict = { '+': 'reject' } as const;
+const text = type({ ...strict, en: 'string > 0', 'fr?': 'string > 0' });
+/** A plain string reads the same in both languages. */
+const label = text.or('string > 0');
+const part = { ...strict, text: label, 'why?': text } as const;
+export type SourceLabel = typeof label.infer;
+
+const common = {
+  ...strict,
+  id: /^[a-z0-9][a-z0-9._-]{0,99}$/ as RegExp,
+  difficulty: '1 | 2 | 3',
+  'preview?': 'boolean',
+  'reserved?': 'boolean',
+  stem: text,
+  'exhibit?': 'string',
+  'image?': /^[\w.-]+\.svg$/ as RegExp,
+  'imageAlt?': text,
+  'explanation?': text,
+  'hook?': text,
+} as const;
+const options = listOf({ ...part, 'correct?': 'boolean' });
+
+export const questionSources = {
+  single: type({ ...common, kind: "'single'", options }),
+  multi: type({ ...common, kind: "'multi'", options }),
+  match: type({
+    ...common,
+    kind: "'match'",
+    pairs: listOf({ ...strict, target: label, item: label, 'why?': text }),
+    'decoys?': listOf(part),
+  }),
+  categorize: type({
+    ...common,
+    kind: "'categorize'",
+    categories: listOf({ ...strict, name: label, items: listOf(part) }),
+  }),
+  order: type({ ...common, kind: "'order'", steps: listOf(part), 'decoys?': listOf(part) }),
+  fillin: type({
+    ...common,
+    kind: "'fillin'",
+    blanks: listOf({ ...strict, label, accepted: { ...strict, en: 'string[]', 'fr?': 'string[]' }, 'why?': text }),
+  }),
+  hotspot: type({
+    ...common,
+    kind: "'hotspot'",
+    regions: listOf({
+      ...strict,
+      label,
+      box: ['number', 'number', 'number', 'number'],
+      'correct?': 'boolean',
+      'why?': text,
+    }),
+  }),
+};
+export type QuestionSource = (typeof questionSources)[keyof typeof questionSources]['infer'];
+
+const kind = type.enumerated(...(Object.keys(questionSources) as QuestionSource['kind'][]));
+export const questionFileSource = type({ ...strict, objective: 'string', questions: listOf({ kind }) });
+
+export const trackSource = type({
+  ...strict,
+  title: text,
+  provider: 'string',
+  stage: "'growing' | 'complete'",
+  'fundamentals?': 'boolean',
+  mockKinds: kind.array(),
+  openingPbqs: trackShape.openingPbqs,
+  examCode: 'string',
+  officialPage: 'string',
+  mockConfig: trackShape.mockConfig,
+  domains: listOf({
+    ...strict,
+    name: text,
+    weightPercent: 'number.integer',
+    objectives: listOf({ ...strict, id: 'string', name: text, terms: 'string[]' }),
+  }),
+});
+export type TrackSource = typeof trackSource.infer;
+
+export const glossarySource = type({ ...strict, terms: listOf({ ...strict, term: 'string', meaning: text }) });
