@@ -13,8 +13,8 @@ test('a pick keeps its question and its order through a change of language and a
   const order = () => learner.part(/^option-/).evaluateAll((options) => options.map((option) => option.dataset.testid));
   const before = await order();
   await page.keyboard.press('2');
-  await learner.tap('Afficher en français');
-  await expect(learner.button('Show in English')).toBeVisible();
+  await learner.tap(/afficher en français/);
+  await expect(learner.button(/show in English/)).toBeVisible();
   await page.reload();
   expect(await learner.question()).toBe(question);
   expect(await order()).toEqual(before);

@@ -27,7 +27,7 @@ export class Learner {
     await this.page.goto('/');
     await this.page.getByRole('radio', { name: language === 'fr' ? 'Français' : 'English' }).tap();
     await this.shoot('welcome');
-    await this.tap(/^Accept/);
+    await this.tap(/^Accept.* continue/);
     await expect(this.button(/^Network\+/)).toBeVisible();
   }
 

@@ -8,12 +8,12 @@ import { expect } from '@playwright/test';
 
 /** The build under test. */
 export const dist = process.env.CERTPREP_DIST ?? 'dist';
-const command = join(dist, 'certprep.js');
 const env = { ...process.env, DATABASE_URL: undefined, SMTP_URL: undefined, FORCE_COLOR: undefined };
 
 /** The built `certprep serve`, on its own port and data folder. */
 export class Server {
   readonly dataDir = mkdtempSync(join(tmpdir(), 'certprep-e2e-'));
+  command = join(dist, 'certprep.js');
   url = '';
   output = '';
   private process?: ChildProcess;
@@ -22,9 +22,13 @@ export class Server {
   async start(...options: string[]): Promise<void> {
     const port = this.url ? new URL(this.url).port : '0';
     this.output = '';
-    this.process = spawn(process.execPath, [command, 'serve', '--port', port, '--data', this.dataDir, ...options], {
-      env,
-    });
+    this.process = spawn(
+      process.execPath,
+      [this.command, 'serve', '--port', port, '--data', this.dataDir, ...options],
+      {
+        env,
+      },
+    );
     for (const stream of [this.process.stdout, this.process.stderr])
       stream?.on('data', (chunk) => (this.output += chunk));
     this.url = await this.printed(/(http:\/\/127\.0\.0\.1:\d+)/);
@@ -55,7 +59,9 @@ export class Server {
 
   /** Runs a `certprep` command on this server's data. */
   async certprep(...args: string[]): Promise<string> {
-    const { stdout } = await promisify(execFile)(process.execPath, [command, ...args, '--data', this.dataDir], { env });
+    const { stdout } = await promisify(execFile)(process.execPath, [this.command, ...args, '--data', this.dataDir], {
+      env,
+    });
     return stdout.trim();
   }
 }

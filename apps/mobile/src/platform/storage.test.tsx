@@ -1,21 +1,48 @@
 import { createMMKV } from 'react-native-mmkv';
 import { createStorage } from './storage';
 
-test('a commit that is cut short is completed before anything else is read or written', async () => {
-  const mmkv = createMMKV({ id: 'cut-short' });
-  const killed = {
-    ...mmkv,
-    set: (key, value) => {
-      if (key === 'cards/q') throw new Error('killed');
-      mmkv.set(key, value);
-    },
+function aDisk() {
+  const files = new Map();
+  const disk = { files, opened: [], fullAt: undefined };
+  disk.open = (id) => {
+    disk.opened.push(id);
+    if (!files.has(id)) files.set(id, createMMKV({ id: `${Math.random()}` }));
+    const file = files.get(id);
+    const set = (key, value) => {
+      if (key === disk.fullAt) throw new Error('full');
+      file.set(key, value);
+    };
+    return { ...file, set };
   };
-  const writes = [
-    { collection: 'attempts', id: 'a', value: 1 },
-    { collection: 'cards', id: 'q', value: 2 },
-  ];
-  await expect(createStorage(killed).commit(writes, false)).rejects.toThrow('killed');
+  return disk;
+}
 
-  const restarted = createStorage(mmkv);
-  expect(await restarted.exclusive(() => restarted.list('cards'))).toEqual({ q: 2 });
+const release = (version) => [
+  { collection: 'device', id: 'version', value: version },
+  { collection: 'attempts', id: `a${version}`, value: version },
+  { collection: 'pack:net', id: 'pack', value: version },
+];
+
+test('when storage fills up halfway through version 4, version 3 is whole after a restart', async () => {
+  const disk = aDisk();
+  const storage = createStorage(disk.open);
+  await storage.commit(release(3), false);
+  disk.fullAt = 'pack';
+  await expect(storage.commit(release(4), false)).rejects.toThrow('full');
+
+  const restarted = createStorage(disk.open);
+  const lists = await restarted.exclusive(() => Promise.all(['device', 'attempts', 'pack:net'].map(restarted.list)));
+  expect(lists).toEqual([{ version: 3 }, { a3: 3 }, { pack: 3 }]);
+});
+
+test('a start opens neither the history nor a pack, and an erase reaches both', async () => {
+  const disk = aDisk();
+  await createStorage(disk.open).commit(release(3), false);
+  disk.opened = [];
+  const restarted = createStorage(disk.open);
+  await restarted.exclusive(() => restarted.list('device'));
+  expect(disk.opened.join()).not.toMatch(/attempts|pack/);
+
+  await restarted.commit([{ collection: 'device', id: 'kept', value: 1 }], true);
+  expect(await Promise.all(['device', 'attempts', 'pack:net'].map(restarted.list))).toEqual([{ kept: 1 }, {}, {}]);
 });

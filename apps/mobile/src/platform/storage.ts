@@ -2,35 +2,63 @@ import { type MMKV, createMMKV } from 'react-native-mmkv';
 import type { Storage, Write } from './storage-port';
 
 const JOURNAL = 'journal';
-const keyOf = (collection: string, id: string) => `${collection}/${id}`;
+
+interface Journal {
+  writes: Write[];
+  erase: boolean;
+}
+
 const parse = (json: string | undefined): unknown => (json === undefined ? undefined : JSON.parse(json));
 
-/** mmkv has no transaction across keys, so a commit is first written whole, and replayed if it was cut short. */
-export function createStorage(mmkv: MMKV = createMMKV({ id: 'certprep' })): Storage {
-  function replay() {
-    const pending = parse(mmkv.getString(JOURNAL)) as { writes: Write[]; erase: boolean } | undefined;
-    if (!pending) return;
-    if (pending.erase) for (const key of mmkv.getAllKeys()) if (key !== JOURNAL) mmkv.remove(key);
-    for (const { collection, id, value } of pending.writes) {
-      if (value === undefined) mmkv.remove(keyOf(collection, id));
-      else mmkv.set(keyOf(collection, id), JSON.stringify(value));
+/**
+ * mmkv reads a whole file when it opens it, so each collection has its own. It has no transactions, so a commit first
+ * notes how to reach a whole state: back to the old values, or on to the end of an erase.
+ */
+export function createStorage(open = (id: string): MMKV => createMMKV({ id })): Storage {
+  const journal = open('certprep.journal');
+  const written = open('certprep.collections');
+  const files = new Map<string, MMKV>();
+
+  function fileOf(collection: string): MMKV {
+    const file = files.get(collection) ?? open(`certprep-${encodeURIComponent(collection)}`);
+    files.set(collection, file);
+    return file;
+  }
+  const get = (collection: string, id: string) => parse(fileOf(collection).getString(id));
+
+  function apply({ writes, erase }: Journal) {
+    if (erase) for (const collection of written.getAllKeys()) fileOf(collection).clearAll();
+    for (const { collection, id, value } of writes) {
+      const file = fileOf(collection);
+      const json = JSON.stringify(value);
+      if (!written.contains(collection)) written.set(collection, true);
+      if (value === undefined) file.remove(id);
+      // On a full disk, undoing a write that never happened must take no room.
+      else if (json !== file.getString(id)) file.set(id, json);
     }
-    mmkv.remove(JOURNAL);
+    journal.remove(JOURNAL);
+  }
+
+  function recover() {
+    const pending = parse(journal.getString(JOURNAL)) as Journal | undefined;
+    if (pending) apply(pending);
   }
 
   return {
-    get: async (collection, id) => parse(mmkv.getString(keyOf(collection, id))),
-    async list(collection) {
-      const prefix = keyOf(collection, '');
-      const keys = mmkv.getAllKeys().filter((key) => key.startsWith(prefix));
-      return Object.fromEntries(keys.map((key) => [key.slice(prefix.length), parse(mmkv.getString(key))]));
-    },
+    get: async (collection, id) => get(collection, id),
+    list: async (collection) =>
+      Object.fromEntries(
+        fileOf(collection)
+          .getAllKeys()
+          .map((id) => [id, get(collection, id)]),
+      ),
     async commit(writes, erase) {
-      mmkv.set(JOURNAL, JSON.stringify({ writes, erase }));
-      replay();
+      const recovery = erase ? writes : writes.map((write) => ({ ...write, value: get(write.collection, write.id) }));
+      journal.set(JOURNAL, JSON.stringify({ writes: recovery, erase }));
+      apply({ writes, erase });
     },
     async exclusive(task) {
-      replay();
+      recover();
       return task();
     },
     watch() {},

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { create } from 'zustand';
 import { createStorage } from '@/platform/storage';
 import type { Write } from '@/platform/storage-port';
@@ -83,11 +83,13 @@ export function transact(work: (transaction: Transaction) => Promise<void> | voi
   });
 }
 
-/** A collection's records, kept current. Undefined while they load. */
+/** A collection's records, kept current. Undefined while they load; a failure to read them goes to the error screen. */
 export function useCollection<Records>(collection: Collection<Records>): Partial<Records> | undefined {
   const records = useLoaded((loaded) => loaded[collection]);
+  const [failure, setFailure] = useState<unknown>();
   useEffect(() => {
-    if (!records) void inTurn(async () => useLoaded.getState()[collection] ?? reload([collection]));
+    if (!records) inTurn(async () => useLoaded.getState()[collection] ?? reload([collection])).catch(setFailure);
   }, [collection, records]);
+  if (failure) throw failure;
   return records as Partial<Records> | undefined;
 }

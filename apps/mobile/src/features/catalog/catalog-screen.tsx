@@ -86,7 +86,7 @@ function TrackRow({ trackId, track, questionCount }: CatalogEntry) {
     <ListRow
       title={title}
       detail={detail}
-      label={`${title}, ${detail}, ${t(state)}`}
+      label={`${title}, ${detail}, ${track.examCode}, ${t(state)}`}
       onPress={() => router.push(trackPath(trackId))}
     >
       <Row wrap style={{ marginTop: space.xs }}>

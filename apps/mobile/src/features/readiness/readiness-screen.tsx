@@ -2,7 +2,7 @@ import { READINESS_MIN_ATTEMPTS, READY_EACH_DOMAIN, READY_OVERALL, scorePercent 
 import { View } from 'react-native';
 import { useTranslation } from '@/i18n';
 import { useFormat } from '@/i18n/format';
-import { Badge, Bar, ListRow, Screen, Section, Split, Text } from '@/ui';
+import { Bar, ListRow, Screen, Section, Split, Text } from '@/ui';
 import { MockHistory } from '../exam/mock-history';
 import { useStartRun } from '../study/use-start-run';
 import { withTrack } from '../track/track-gate';
@@ -41,8 +41,8 @@ function Readiness(open: OpenTrack) {
           <ListRow
             key={domainId}
             testID={`domain-${domainId}`}
-            leading={<Badge tone="route" text={`${index + 1}`} />}
-            title={open.domainName(domainId)}
+
+            title={`${index + 1}. ${open.domainName(domainId)}`}
             detail={value === null ? t('needs', { count: READINESS_MIN_ATTEMPTS - attempts }) : format.percent(value)}
             onPress={() => starter.study(10, [domainId])}
           >

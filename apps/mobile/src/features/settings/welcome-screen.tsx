@@ -7,7 +7,7 @@ import { Button, Column, Row, Screen, Section, Text, useColors } from '@/ui';
 import { useAction } from '../shell/use-action';
 import { LanguagePicker } from './language-picker';
 
-export function WelcomeScreen() {
+export function WelcomeScreen({ onWantsSignIn }: { onWantsSignIn: () => void }) {
   const { t } = useTranslation(['settings', 'common']);
   const colors = useColors();
   const language = useLanguage();
@@ -15,6 +15,17 @@ export function WelcomeScreen() {
   useLayoutEffect(() => {
     if (getLocales()[0].languageCode === 'fr') void i18n.changeLanguage('fr');
   }, []);
+  const accept = () => finishOnboarding(language);
+  const footer = (
+    <>
+      <Button label={t('welcome.accept')} onPress={() => action.run(accept)} />
+      <Button
+        kind="plain"
+        label={t('welcome.acceptAndSignIn')}
+        onPress={() => action.run(() => accept().then(onWantsSignIn))}
+      />
+    </>
+  );
   const hero = (
     <>
       <Text variant="title" color="onBand">
@@ -43,11 +54,7 @@ export function WelcomeScreen() {
     </>
   );
   return (
-    <Screen
-      title={t('common:appName')}
-      hero={hero}
-      footer={<Button label={t('welcome.accept')} onPress={() => action.run(() => finishOnboarding(language))} />}
-    >
+    <Screen title={t('common:appName')} hero={hero} footer={footer}>
       {action.failure}
       <LanguagePicker onChange={(chosen) => void i18n.changeLanguage(chosen)} />
       <Section title={t('about')}>

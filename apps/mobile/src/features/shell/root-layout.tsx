@@ -1,9 +1,9 @@
 import signFont from '@expo-google-fonts/overpass/800ExtraBold/Overpass_800ExtraBold.ttf';
 import { useFonts } from 'expo-font';
 import { addNetworkStateListener } from 'expo-network';
-import { Stack } from 'expo-router';
+import { Stack, router } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { AppState, Platform, useColorScheme } from 'react-native';
 import { create } from 'zustand';
 import { i18n, useLanguage } from '@/i18n';
@@ -32,7 +32,11 @@ export function RootLayout() {
   const [hasFont, fontError] = useFonts({ [SIGN_FONT]: signFont });
   const chosenLanguage = device?.settings?.language;
   const language = useLanguage();
+  const [wantsSignIn, setWantsSignIn] = useState(false);
   useServerRefresh();
+  useEffect(() => {
+    if (wantsSignIn) router.push('/sign-in');
+  }, [wantsSignIn]);
   useLayoutEffect(() => {
     if (chosenLanguage) void i18n.changeLanguage(chosenLanguage);
   }, [chosenLanguage]);
@@ -51,7 +55,7 @@ export function RootLayout() {
       {device.hasOnboarded ? (
         <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.ground } }} />
       ) : (
-        <WelcomeScreen />
+        <WelcomeScreen onWantsSignIn={() => setWantsSignIn(true)} />
       )}
     </ColorsContext>
   );

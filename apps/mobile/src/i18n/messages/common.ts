@@ -7,6 +7,9 @@ export const common = defineMessages(
     close: 'Close',
     cancel: 'Cancel',
     retry: 'Try again',
+    crashed: 'This screen could not open',
+    crashedHelp:
+      'Nothing was erased. If it happens again, check that the device has free space and that this app may store data.',
     loading: 'Loading',
     inEnglish: 'in English',
     questions_one: '{{count}} question',
@@ -18,6 +21,9 @@ export const common = defineMessages(
     close: 'Fermer',
     cancel: 'Annuler',
     retry: 'Réessayer',
+    crashed: 'Cet écran n’a pas pu s’ouvrir',
+    crashedHelp:
+      'Rien n’a été effacé. Si cela se reproduit, vérifiez que l’appareil a de l’espace libre et que l’application peut y stocker des données.',
     loading: 'Chargement',
     inEnglish: 'en anglais',
     questions_one: '{{count}} question',

@@ -2,7 +2,7 @@ import { defineMessages } from '../define-messages';
 
 export const questions = defineMessages(
   {
-    switchLanguage: 'Afficher en français',
+    switchLanguage: 'FR : afficher en français',
     exhibit: 'Exhibit',
     explanation: 'Explanation',
     hook: 'Memory hook',
@@ -38,7 +38,7 @@ export const questions = defineMessages(
     },
   },
   {
-    switchLanguage: 'Show in English',
+    switchLanguage: 'EN: show in English',
     exhibit: 'Document',
     explanation: 'Explication',
     hook: 'Aide-mémoire',

@@ -15,13 +15,14 @@ export const settings = defineMessages(
     server: 'Server address',
     about: 'Disclaimer',
     disclaimer:
-      'Cert Prep is an independent study aid. It is not affiliated with or endorsed by any certifying body, and it guarantees no exam result. Its questions are written and checked by AI models and may hold mistakes.',
+      'Cert Prep is an independent study aid. It is not affiliated with or endorsed by any certifying body, and it guarantees no exam result. Its questions are written by AI models and may hold mistakes.',
     welcome: {
       title: 'Your line to exam day',
       learn: 'Learn why each option is right or wrong',
       remember: 'Keep it with memory hooks and spaced review',
       sit: 'Sit timed mock exams, even offline',
       accept: 'Accept and continue',
+      acceptAndSignIn: 'Accept and sign in',
     },
   },
   {
@@ -38,13 +39,14 @@ export const settings = defineMessages(
     server: 'Adresse du serveur',
     about: 'Avertissement',
     disclaimer:
-      'Cert Prep est un outil d’étude indépendant. Il n’est ni affilié à un organisme de certification ni approuvé par l’un d’eux, et ne garantit aucun résultat. Ses questions sont rédigées et vérifiées par des modèles d’IA et peuvent contenir des erreurs.',
+      'Cert Prep est un outil d’étude indépendant. Il n’est ni affilié à un organisme de certification ni approuvé par l’un d’eux, et ne garantit aucun résultat. Ses questions sont rédigées par des modèles d’IA et peuvent contenir des erreurs.',
     welcome: {
       title: 'En ligne droite vers l’examen',
       learn: 'Comprenez pourquoi chaque option est juste ou fausse',
       remember: 'Retenez grâce aux aide-mémoire et à la révision espacée',
       sit: 'Passez des examens blancs, même hors ligne',
       accept: 'Accepter et continuer',
+      acceptAndSignIn: 'Accepter et me connecter',
     },
   },
 );

@@ -76,6 +76,9 @@ function PlacementBoard({ question, answer, language, runId, onChange }: Props) 
   // The held item's group rises, so that the item passes over the others.
   const layerOf = (targetId?: string) => ({ zIndex: heldId && answer[heldId] === targetId ? 1 : 0 });
 
+  const promptOf = (targetId: string) =>
+    Object.values(answer).includes(targetId) ? '' : t(heldId ? 'placeHere' : 'emptyPlace');
+
   return (
     <Column gap="sm">
       <Text variant="small" color="muted">
@@ -102,13 +105,13 @@ function PlacementBoard({ question, answer, language, runId, onChange }: Props) 
         >
           <Tappable
             testID={`target-${id}`}
-            label={t('placeIn', { target: localize(text, language).value })}
+            label={`${t('placeIn', { target: localize(text, language).value })} ${promptOf(id)}`}
             onPress={() => heldId && place(heldId, id)}
           >
             <PackText variant="strong" text={text} language={language} />
-            {!Object.values(answer).includes(id) && (
+            {promptOf(id) !== '' && (
               <Text variant="small" color={heldId ? 'accent' : 'muted'}>
-                {t(heldId ? 'placeHere' : 'emptyPlace')}
+                {promptOf(id)}
               </Text>
             )}
           </Tappable>
