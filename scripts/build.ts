@@ -25,7 +25,7 @@ const parts: Record<string, Part> = {
     build: (output) => runNode(['apps/server/src/cli/main.ts', 'content', 'build', '--out', output]),
   },
   web: {
-    sources: ['apps/mobile/*', 'apps/mobile/{src,public,assets}/**'],
+    sources: ['apps/mobile/{*.json,index.ts}', 'apps/mobile/{src,public,assets}/**'],
     output: 'web',
     build: async (output) => (await import('./build/web.ts')).buildWeb(output),
   },

@@ -19,6 +19,7 @@ import { Field, IconButton, ListRow, Screen, Section, Segmented, Text } from '@/
 import { DownloadButton } from '../catalog/download-button';
 import { useAction } from '../shell/use-action';
 import { useClock } from '../shell/use-clock';
+import { Disclaimer } from './disclaimer';
 import { LanguagePicker } from './language-picker';
 
 const THEMES = ['system', 'light', 'dark'] as const;
@@ -98,11 +99,7 @@ export function SettingsScreen() {
           onEndEditing={({ nativeEvent }) => changeServer(nativeEvent.text)}
         />
       )}
-      <Section title={t('about')}>
-        <Text variant="small" color="muted">
-          {t('disclaimer')}
-        </Text>
-      </Section>
+      <Disclaimer />
     </Screen>
   );
 }

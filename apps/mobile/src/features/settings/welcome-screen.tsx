@@ -3,8 +3,9 @@ import { useLayoutEffect } from 'react';
 import { View } from 'react-native';
 import { i18n, useLanguage, useTranslation } from '@/i18n';
 import { finishOnboarding } from '@/store';
-import { Button, Column, Row, Screen, Section, Text, useColors } from '@/ui';
+import { Button, Column, Row, Screen, Text, useColors } from '@/ui';
 import { useAction } from '../shell/use-action';
+import { Disclaimer } from './disclaimer';
 import { LanguagePicker } from './language-picker';
 
 export function WelcomeScreen({ onWantsSignIn }: { onWantsSignIn: () => void }) {
@@ -57,11 +58,7 @@ export function WelcomeScreen({ onWantsSignIn }: { onWantsSignIn: () => void }) 
     <Screen title={t('common:appName')} hero={hero} footer={footer}>
       {action.failure}
       <LanguagePicker onChange={(chosen) => void i18n.changeLanguage(chosen)} />
-      <Section title={t('about')}>
-        <Text variant="small" color="muted">
-          {t('disclaimer')}
-        </Text>
-      </Section>
+      <Disclaimer />
     </Screen>
   );
 }
