@@ -85,24 +85,45 @@ test('acceptance check 9: a domain has a value from its tenth attempt', async ({
   await expect(domain).toContainText('60%');
 });
 
-test('an item can be dragged onto its place', async ({ page, learner }) => {
+/** Studies the security domain until a question of the kind comes up, in a window that shows all of it. */
+async function reach(kind, { page, learner }) {
   await learner.unlock();
-  await page.goto(`${TRACK}/readiness`);
-  await learner.part('domain-n10-009-4').tap();
-  for (let count = 1; (await learner.question()).kind !== 'match'; count++) {
-    await learner.study();
-    if (count % 10 !== 0) continue;
-    await page.goto(`${TRACK}/readiness`);
-    await learner.part('domain-n10-009-4').tap();
-  }
   await page.setViewportSize({ width: 360, height: 1600 });
-  const centre = async (id) => {
-    const { x, y, width, height } = await learner.part(id).boundingBox();
+  for (let count = 0; ; count++) {
+    if (count % 10 === 0) {
+      await page.goto(`${TRACK}/readiness`);
+      await learner.part('domain-n10-009-4').tap();
+    }
+    const question = await learner.question();
+    if (question.kind === kind) return question;
+    await learner.study();
+  }
+}
+
+async function holdAndDrag(page, from, to) {
+  const centre = async (locator) => {
+    const { x, y, width, height } = await locator.boundingBox();
     return [x + width / 2, y + height / 2];
   };
-  await page.mouse.move(...(await centre('item-a')));
+  const [start, end] = [await centre(from), await centre(to)];
+  await page.mouse.move(...start);
   await page.mouse.down();
-  await page.mouse.move(...(await centre('target-t1')), { steps: 20 });
+  await page.waitForTimeout(1000);
+  await page.mouse.move(...end, { steps: 30 });
+  await page.waitForTimeout(500);
   await page.mouse.up();
+}
+
+test('an item can be dragged onto its place', async ({ page, learner }) => {
+  await reach('match', { page, learner });
+  await holdAndDrag(page, learner.part('item-a'), learner.part('target-t1'));
   await expect(learner.part('target-t1').locator('..').getByTestId('item-a')).toBeVisible();
+});
+
+test('a placed step can be dragged to another place', async ({ page, learner }) => {
+  await learner.giveKey(await reach('order', { page, learner }));
+  const steps = page.getByRole('button', { name: /^Take back/ });
+  const [first, second, third, ...rest] = await steps.allTextContents();
+  await holdAndDrag(page, steps.nth(0), steps.nth(2));
+  await expect(steps).toHaveText([second, third, first, ...rest]);
 });

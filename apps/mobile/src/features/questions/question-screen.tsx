@@ -1,9 +1,9 @@
 import type { Language } from '@certprep/core';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useTranslation } from '@/i18n';
 import { Badge, Screen, type ScreenProps, Tappable } from '@/ui';
+import { StepListScroller } from './kinds/step-list';
 import { QuestionView, type QuestionViewProps } from './question-view';
 
 interface Props extends Omit<ScreenProps, 'children'> {
@@ -12,9 +12,6 @@ interface Props extends Omit<ScreenProps, 'children'> {
   /** Below the question. */
   children?: ReactNode;
 }
-
-// The ordering form's list scrolls its page through this container, and the two must unmount together.
-const Scroller = ScrollViewContainer as NonNullable<ScreenProps['scroller']>;
 
 /** One question on a screen, in study, in a mock or in a review. */
 export function QuestionScreen({ view, onLanguage, actions, children, ...screen }: Props) {
@@ -33,7 +30,7 @@ export function QuestionScreen({ view, onLanguage, actions, children, ...screen 
     <GestureHandlerRootView style={{ flex: 1 }}>
       <Screen
         {...screen}
-        scroller={view.question.kind === 'order' ? Scroller : undefined}
+        scroller={view.question.kind === 'order' ? StepListScroller : undefined}
         contentKey={`${view.question.id}/${view.isRevealed}`}
         actions={
           <>

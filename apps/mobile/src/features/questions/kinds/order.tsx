@@ -1,11 +1,12 @@
 import { type Language, type OrderPayload, displayOrder, localize } from '@certprep/core';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import { NestedReorderableList, reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
+import { reorderItems, useReorderableDrag } from 'react-native-reorderable-list';
 import { useTranslation } from '@/i18n';
 import { Column, IconButton, PackText, Row, Tappable, Text, space, useColors } from '@/ui';
 import { ItemFeedback } from '../item-feedback';
 import type { KindProps } from './kind-props';
 import { pickBox } from './pick-box';
+import { StepList } from './step-list';
 
 export function Order({ question, answer, language, runId, onChange, results }: KindProps<'order'>) {
   const { t } = useTranslation('questions');
@@ -36,7 +37,7 @@ export function Order({ question, answer, language, runId, onChange, results }: 
       <Text variant="small" color="muted">
         {t('orderHelp')}
       </Text>
-      <NestedReorderableList
+      <StepList
         data={answer.map((id, index) => ({ key: id ?? `empty-${index}`, step: steps.find((step) => step.id === id) }))}
         keyExtractor={({ key }) => key}
         scrollEnabled={false}
@@ -83,7 +84,7 @@ function Place({ step, index, language, onTakeBack, onMoveUp }: PlaceProps) {
   const name = step ? localize(step.text, language).value : t('emptyPlace');
   return (
     <Row style={{ paddingVertical: space.xs }}>
-      <Text variant="sign" color="accent">
+      <Text variant="sign" color="accent" centered style={{ minWidth: space.lg }}>
         {index + 1}
       </Text>
       <Tappable
