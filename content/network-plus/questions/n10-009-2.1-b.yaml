@@ -30,8 +30,8 @@ questions:
     kind: single
     difficulty: 3
     stem:
-      en: "A branch learns its default route through OSPF over fiber. After a static default route is added toward a cellular backup, all internet traffic leaves over cellular. What makes that route a true backup?"
-      fr: "Une agence apprend sa route par défaut par OSPF sur la fibre. Après l'ajout d'une route statique par défaut vers un secours cellulaire, tout le trafic Internet sort par le cellulaire. Comment en faire une véritable route de secours ?"
+      en: "A branch's Cisco router learns its default route through OSPF over fiber. After a static default route is added toward a cellular backup, all internet traffic leaves over cellular. What makes that route a true backup?"
+      fr: "Le routeur Cisco d'une agence apprend sa route par défaut par OSPF sur la fibre. Après l'ajout d'une route statique par défaut vers un secours cellulaire, tout le trafic Internet sort par le cellulaire. Comment en faire une véritable route de secours ?"
     options:
       - correct: true
         text: { en: "Set its administrative distance to 150", fr: "Fixer sa distance administrative à 150" }

@@ -25,10 +25,10 @@ questions:
     difficulty: 2
     stem:
       en: "Whenever an employee leaves, a company must re-enter the Wi-Fi secret on every laptop. It wants to revoke one person's access without touching the others and keep strong encryption. What should it deploy?"
-      fr: "À chaque départ d'un salarié, une entreprise doit ressaisir le secret Wi-Fi sur tous les portables. Elle veut révoquer l'accès d'une personne sans toucher aux autres et garder un chiffrement fort. Que doit-elle déployer ?"
+      fr: "À chaque départ d'un salarié, une entreprise doit ressaisir la clé Wi-Fi sur tous les portables. Elle veut révoquer l'accès d'une personne sans toucher aux autres et garder un chiffrement fort. Que doit-elle déployer ?"
     options:
-      - text: { en: "WPA3-Personal with a longer Wi-Fi secret", fr: "WPA3-Personal avec un secret Wi-Fi plus long" }
-        why: { en: "The secret resists guessing better, but everyone still shares it.", fr: "Le secret résiste mieux aux essais, mais tout le monde le partage encore." }
+      - text: { en: "WPA3-Personal with a longer Wi-Fi secret", fr: "WPA3-Personal avec une clé Wi-Fi plus longue" }
+        why: { en: "The secret resists guessing better, but everyone still shares it.", fr: "La clé résiste mieux aux essais, mais tout le monde la partage encore." }
       - correct: true
         text: { en: "WPA3-Enterprise with RADIUS", fr: "WPA3-Enterprise avec RADIUS" }
         why: { en: "Each person has credentials that can be disabled alone.", fr: "Chacun a ses identifiants, que l'on peut désactiver séparément." }

@@ -40,14 +40,14 @@ questions:
     kind: single
     difficulty: 2
     stem:
-      en: "After removing a cable that looped two wall jacks, a technician confirms that users can work again. What should be done before the final step of the methodology?"
-      fr: "Après avoir retiré un câble qui bouclait deux prises murales, un technicien confirme que les utilisateurs travaillent de nouveau. Que faut-il faire avant la dernière étape de la méthode ?"
+      en: "After removing a cable that looped two wall jacks, a technician confirms that users can work again. What should be done next in the methodology?"
+      fr: "Après avoir retiré un câble qui bouclait deux prises murales, un technicien confirme que les utilisateurs travaillent de nouveau. Que faut-il faire ensuite selon la méthode ?"
     options:
       - correct: true
         text: { en: "Put preventive measures in place", fr: "Mettre en place une prévention" }
         why: { en: "It belongs with verification, for instance by enabling BPDU guard.", fr: "Elle accompagne la vérification, par exemple en activant BPDU guard." }
       - text: { en: "Document the findings and the outcome", fr: "Documenter les constats et le résultat" }
-        why: { en: "That is the final step itself.", fr: "C'est la dernière étape elle-même." }
+        why: { en: "That is the final step, after prevention.", fr: "Cette dernière étape vient après la prévention." }
       - text: { en: "Question users about recent changes", fr: "Interroger les utilisateurs sur les changements" }
         why: { en: "That is information gathering, at the very start.", fr: "C'est la collecte d'informations, tout au début." }
       - text: { en: "Escalate to a senior network engineer", fr: "Faire remonter le cas à un ingénieur" }

@@ -19,7 +19,7 @@ questions:
         why: { en: "The broadcast address is .127.", fr: "L'adresse de diffusion est .127." }
       - text: { en: "The gateway is a network address", fr: "La passerelle est une adresse de réseau" }
         why: { en: "Network addresses here are .0, .64, .128 and .192.", fr: "Ici, les adresses de réseau sont .0, .64, .128 et .192." }
-      - text: { en: "The PC and printer are in different subnets", fr: "Le PC et l'imprimante sont dans deux sous-réseaux" }
+      - text: { en: "The PC and printer are in different subnets", fr: "Le PC et l'imprimante sont dans deux sous-réseaux différents" }
         why: { en: "Both fall between .64 and .127.", fr: "Tous deux se situent entre .64 et .127." }
     explanation: { en: "A host hands remote traffic to its default gateway, which must be on its own subnet. Local traffic bypasses the gateway, so local success with remote failure points straight at it.", fr: "Un hôte confie le trafic distant à sa passerelle par défaut (default gateway), qui doit être dans son sous-réseau. Le trafic local s'en passe : si seul le distant échoue, c'est elle qu'il faut regarder." }
     hook: { en: "Your exit door has to be in your own room.", fr: "On ne sort pas de chez soi par la porte du voisin." }
@@ -45,8 +45,8 @@ questions:
     kind: single
     difficulty: 3
     stem:
-      en: "Line 30 was appended to the ACL below to let 10.1.1.50 reach a server over SSH, but the connection is still refused. What corrects this without opening more access?"
-      fr: "La ligne 30 a été ajoutée à l'ACL ci-dessous pour que 10.1.1.50 joigne un serveur en SSH, mais la connexion est toujours refusée. Comment corriger sans ouvrir davantage d'accès ?"
+      en: "Line 30 was appended to the ACL below to let 10.1.1.50 reach a server over SSH, but the connection still fails. What corrects this without opening more access?"
+      fr: "La ligne 30 a été ajoutée à l'ACL ci-dessous pour que 10.1.1.50 joigne un serveur en SSH, mais la connexion échoue toujours. Comment corriger sans ouvrir davantage d'accès ?"
     exhibit: |
       10 permit tcp any any eq 443
       20 deny ip 10.1.1.0 0.0.0.255 any

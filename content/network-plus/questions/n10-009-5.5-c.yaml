@@ -8,7 +8,7 @@ questions:
       fr: "Le câble d'une prise murale aboutit quelque part dans un faisceau de 48 câbles non étiquetés et non raccordés. Quel outil le retrouve le plus vite ?"
     options:
       - correct: true
-        text: { en: "A toner and probe", fr: "Un traceur à tonalité" }
+        text: { en: "A toner and probe", fr: "Un générateur de tonalité et sa sonde" }
         why: { en: "The probe hears the injected signal through the jacket.", fr: "La sonde entend le signal injecté à travers la gaine." }
       - text: { en: "A cable tester", fr: "Un testeur de câble" }
         why: { en: "A wire map needs connectors at both ends.", fr: "Le test de câblage demande un connecteur à chaque bout." }
